@@ -93,6 +93,7 @@ export const FIELD_PROBLEMS = [
   'in_future',
   'before_start',
   'not_your_upload',
+  'not_the_word',
 ] as const;
 export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 

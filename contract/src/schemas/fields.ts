@@ -109,7 +109,7 @@ export const listFilter = <T extends z.ZodType<string, string>>(item: T) =>
       .pipe(z.array(item).min(1).max(50, problem('too_many', 50))),
   );
 
-export const flagFilter = filter(z.stringbool());
+export const flagFilter = filter(z.boolean().or(z.stringbool()));
 
 export const paging = z.object({ cursor: filter(z.string().max(200)) });
 

@@ -95,14 +95,12 @@ export async function countGift(
   const item = await work.tx
     .with('raised', db => raise(db, gift.case_id, amount, 1))
     .with('receipt', db =>
-      db
-        .insertInto('receipts')
-        .values({
-          donation_id: gift.id,
-          case_id: gift.case_id,
-          number: db.selectFrom('raised').select('receipts_issued'),
-          at: work.now,
-        }),
+      db.insertInto('receipts').values({
+        donation_id: gift.id,
+        case_id: gift.case_id,
+        number: db.selectFrom('raised').select('receipts_issued'),
+        at: work.now,
+      }),
     )
     .selectFrom('raised')
     .selectAll()
