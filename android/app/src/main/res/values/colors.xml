@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#442BD2</color>
+</resources>
