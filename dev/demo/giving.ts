@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  DAY,
   HOUR,
   baghdadDay,
   daysAfter,
@@ -11,9 +10,10 @@ import type { DevApi } from '../api/start';
 import type { Actor } from './actor';
 import type { Cast } from './load';
 
-const tomorrowAt = (time: string) =>
+/** A Baghdad time, some days from today. */
+export const dayAt = (days: number, time: string) =>
   fromBaghdadClock(
-    `${daysAfter(baghdadDay(Date.now()), 1)}T${time}`,
+    `${daysAfter(baghdadDay(Date.now()), days)}T${time}`,
   ).toISOString();
 
 /** Gifts in every status, with a correction, hand-ins, a delivery and a report. */
@@ -93,7 +93,7 @@ export async function giveMoney(
   await card(others[0], delivered, delivered.target_iqd - 100_000);
   await card(others[1], funded, funded.target_iqd);
   for (const [at, item] of open.entries()) {
-    api.clock.set(Date.now() - 13 * DAY + at * 11 * HOUR);
+    api.clock.set(dayAt(Math.floor(at / 2) - 13, at % 2 ? '15:20' : '09:40'));
     const share = (percent: number) =>
       Math.ceil((item.target_iqd * percent) / 100 / 5000) * 5000;
     await card(others[at % others.length], item, share(8 + ((at * 23) % 55)));
@@ -156,7 +156,7 @@ export async function giveMoney(
     { outcome: 'agreed' },
     booked,
   );
-  await schedule(booked, tomorrowAt('16:00'));
+  await schedule(booked, dayAt(1, '16:00'));
 }
 
 /** Volunteering in every status. */
@@ -178,7 +178,7 @@ export async function giveBlood(
         'PATCH /volunteers/:id',
         {
           status: 'appointment_scheduled',
-          appointment_at: tomorrowAt('10:30'),
+          appointment_at: dayAt(1, '10:30'),
         },
         id,
       )

@@ -1,7 +1,7 @@
-import { DAY, baghdadDay, daysAfter } from '@himma/contract';
+import { baghdadDay, daysAfter } from '@himma/contract';
 import type { DevApi } from '../api/start';
 import { demoActor, type Actor } from './actor';
-import { giveBlood, giveMoney } from './giving';
+import { dayAt, giveBlood, giveMoney } from './giving';
 import { illustration } from './illustrations';
 import { cases, casesInReview, requests } from './needs';
 import { otherDonors, posters, testLogins } from './people';
@@ -121,7 +121,7 @@ export async function loadDemoData(api: DevApi) {
   const { db } = api.context;
   await db.insertInto('database_marks').values({ mark: 'demo' }).execute();
 
-  api.clock.advance(-14 * DAY);
+  api.clock.set(dayAt(-15, '10:00'));
   const cast = await gatherCast(api);
   await giveMoney(api, cast, await publishCases(cast));
   api.clock.set(Date.now());

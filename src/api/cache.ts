@@ -114,5 +114,8 @@ export async function keepCacheFor(userId: string) {
 
 export function forgetCache() {
   stopKeeping();
+  const queries = queryClient.getQueryCache().getAll();
   queryClient.clear();
+  // The engine's own caches can keep a query object alive, so its data is dropped too.
+  queries.forEach(query => query.setState({ data: undefined }));
 }

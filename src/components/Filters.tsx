@@ -1,8 +1,9 @@
 import { cleanLine, maxLength } from '@himma/contract';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useReference } from '../api/reference';
 import { useLocale } from '../i18n';
-import { colors } from '../theme';
+import { colors, space } from '../theme';
 import { IconButton } from './Button';
 import { Chip, type Option } from './Chips';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -106,8 +107,11 @@ export function SearchBox({
           label={t('common.clear')}
           color={colors.muted}
           onPress={() => setText('')}
+          style={styles.clear}
         />
       )}
     </FieldBox>
   );
 }
+
+const styles = StyleSheet.create({ clear: { marginHorizontal: -space.md } });

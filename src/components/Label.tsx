@@ -48,9 +48,18 @@ export function Label({
   );
 }
 
-export const Heading = (props: LabelProps) => (
-  <Label role="heading" variant="heading" color={colors.title} {...props} />
-);
+/** A screen's title or, in the `lead` variant, a section's. */
+export function Heading({ variant = 'heading', ...rest }: LabelProps) {
+  return (
+    <Label
+      role="heading"
+      aria-level={variant === 'lead' ? 2 : 1}
+      variant={variant}
+      color={colors.title}
+      {...rest}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   // iOS reads "left" as the start of the text's direction, and "auto" as the phone's own.

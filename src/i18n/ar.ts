@@ -641,7 +641,7 @@ export const ar: Translation = {
     required: 'هذا الحقل مطلوب.',
     invalid: 'هذه القيمة غير صالحة.',
     too_long: 'النص طويل. أقصى عدد للحروف {{limit, figure}}.',
-    too_many: 'العدد كبير. الحد الأقصى {{limit, figure}}.',
+    too_many_items: 'العدد كبير. الحد الأقصى {{limit, figure}}.',
     too_small: 'الحد الأدنى هو {{limit, figure}}',
     too_big: 'الحد الأقصى هو {{limit, figure}}',
     not_whole: 'اكتب عدداً صحيحاً بالأرقام، بلا كسور ولا إشارات.',

@@ -651,7 +651,7 @@ export const en = {
     required: 'This is needed.',
     invalid: 'This is not valid.',
     too_long: 'Too long. The most is {{limit, figure}} characters.',
-    too_many: 'Too many. The most is {{limit, figure}}.',
+    too_many_items: 'Too many. The most is {{limit, figure}}.',
     too_small: 'The least is {{limit, figure}}.',
     too_big: 'The most is {{limit, figure}}.',
     not_whole: 'Enter a whole number in digits, with no fraction or sign.',

@@ -648,7 +648,7 @@ export const ku: Translation = {
     required: 'ئەمە پێویستە.',
     invalid: 'ئەمە دروست نییە.',
     too_long: 'زۆر درێژە. زۆرترین {{limit, figure}} پیتە.',
-    too_many: 'زۆرن. زۆرترین {{limit, figure}} دانەیە.',
+    too_many_items: 'زۆرن. زۆرترین {{limit, figure}} دانەیە.',
     too_small: 'نابێت لە {{limit, figure}} کەمتر بێت.',
     too_big: 'نابێت لە {{limit, figure}} زیاتر بێت.',
     not_whole: 'ژمارەیەکی تەواو بنووسە، بەبێ کەرت و هێما.',

@@ -11,13 +11,13 @@ import * as fc from 'fast-check';
 
 process.env.TZ = 'America/Chicago';
 
-test("the fixed offset agrees with the zone database's Baghdad", () => {
+test("the fixed offset agrees with the zone database's Baghdad", async () => {
   const zone = new Intl.DateTimeFormat('sv', {
     timeZone: 'Asia/Baghdad',
     dateStyle: 'short',
     timeStyle: 'short',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.date({
         min: new Date('2009-01-01'),

@@ -44,8 +44,8 @@ test('a refused amount names its cause', () => {
   );
 });
 
-test('any amount that Himma prints can be pasted back', () => {
-  fc.assert(
+test('any amount that Himma prints can be pasted back', async () => {
+  await fc.assert(
     fc.property(
       fc.integer({ min: 0, max: 1e11 }),
       fc.constantFrom(...LANGUAGES),
@@ -56,14 +56,14 @@ test('any amount that Himma prints can be pasted back', () => {
   );
 });
 
-test('a phone is the same in any digits and with any prefix', () => {
+test('a phone is the same in any digits and with any prefix', async () => {
   const parts = [
     fc.constantFrom('750', '770', '780', '790'),
     fc.stringMatching(/^\d{7}$/),
     fc.constantFrom('', '0', '+964 ', '00964', '+964 0'),
     fc.constantFrom(...LANGUAGES),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(...parts, (network, rest, prefix, language) => {
       const phone = `+964${network}${rest}`;
       assert.equal(
@@ -75,7 +75,7 @@ test('a phone is the same in any digits and with any prefix', () => {
   );
 });
 
-test('cleaning keeps line breaks and the non-joiner, and nothing that hides or reorders', () => {
+test('cleaning keeps line breaks and the non-joiner, and nothing that hides or reorders', async () => {
   assert.equal(cleanText(' a\u202eb\u0000c\r\nده\u200cست '), 'abc\nده\u200cست');
   assert.equal(cleanText('\u200c \u200f'), '');
   const anyUnits = fc
@@ -87,7 +87,7 @@ test('cleaning keeps line breaks and the non-joiner, and nothing that hides or r
       ),
     )
     .map(units => String.fromCharCode(...units));
-  fc.assert(
+  await fc.assert(
     fc.property(anyUnits, typed => {
       const clean = cleanText(typed);
       assert.ok(clean.isWellFormed());

@@ -73,8 +73,8 @@ export const tours = {
       ['paid', 'paid'],
     ]) {
       await phone.tap('donate.action');
-      await phone.choose(phone.format.number(25_000));
       await (button || shot('donate'));
+      await phone.choose(phone.format.number(25_000));
       await phone.tap('donate.cardNext');
       await phone.sees('payment.title');
       await (button || shot('payment'));
@@ -190,6 +190,7 @@ export const tours = {
       }),
     );
     await visit('manage.requests', 'requests', async () => {
+      await phone.open('status.pending_review');
       await phone.choose('status.open');
       await shot('requests-open');
       await visit('أم بعد الولادة', 'request-open', async () => {
@@ -245,7 +246,7 @@ export const tours = {
     await visit('manage.allDonations', 'all-donations', async () => {
       await phone.tap('manage.anyStatus');
       await phone.choose('status.received');
-      await visit('status.received', 'corrected-gift', () =>
+      await visit('سجاد كاظم', 'corrected-gift', () =>
         peek('correction.action', 'correction'),
       );
     });

@@ -71,7 +71,7 @@ export async function startProcess(
       return exited;
     },
   };
-  child.on('message', message => keepLog && server.sent.push(message));
+  child.on('message', message => server.sent.push(message));
 
   await new Promise((resolve, reject) => {
     let listening = false;

@@ -13,7 +13,7 @@ export const caseContent = z.object({
   target_iqd: field.whole(targetRange),
   photos: z
     .array(field.id)
-    .max(MAX_CASE_PHOTOS, problem('too_many', MAX_CASE_PHOTOS))
+    .max(MAX_CASE_PHOTOS, problem('too_many_items', MAX_CASE_PHOTOS))
     .overwrite(ids => [...new Set(ids)])
     .describe('Upload ids. The first is the cover.'),
 });

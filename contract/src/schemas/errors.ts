@@ -83,7 +83,7 @@ export const FIELD_PROBLEMS = [
   'required',
   'invalid',
   'too_long',
-  'too_many',
+  'too_many_items',
   'too_small',
   'too_big',
   'not_whole',

@@ -65,6 +65,7 @@ const notADate = {
 export const day = z.iso.date(notADate).refine(inLivingMemory, notADate);
 export const moment = z.iso
   .datetime({ offset: true, ...notADate })
+  .max(40, notADate)
   .refine(inLivingMemory, notADate);
 
 export const id = z.guid().toLowerCase();
@@ -106,7 +107,7 @@ export const listFilter = <T extends z.ZodType<string, string>>(item: T) =>
             ),
           ] as z.input<T>[],
       )
-      .pipe(z.array(item).min(1).max(50, problem('too_many', 50))),
+      .pipe(z.array(item).min(1).max(50, problem('too_many_items', 50))),
   );
 
 export const flagFilter = filter(z.boolean().or(z.stringbool()));

@@ -93,5 +93,9 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     );
   });
   app.addHook('onResponse', logRequest);
+  // A connection that is busy at shutdown ends with its reply, in place of idling on.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   return app;
 }

@@ -5,6 +5,8 @@ import { isOutage } from '../db/connect';
 import { Refusal, invalid } from './refusal';
 
 const UNKNOWN_REFERENCE = /_(category_id|(?:cash_)?governorate_code)_fkey$/;
+// The form parser gives its errors no status.
+const BROKEN_UPLOAD = /multipart|Premature close/i;
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) {
@@ -30,7 +32,7 @@ function asRefusal(error: FastifyError): Refusal {
       error.code === 'FST_REQ_FILE_TOO_LARGE' ? 'photo_too_large' : 'too_large',
     );
   }
-  if (error.statusCode && error.statusCode < 500) {
+  if ((error.statusCode ?? 500) < 500 || BROKEN_UPLOAD.test(error.message)) {
     return new Refusal('invalid_input');
   }
   return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');

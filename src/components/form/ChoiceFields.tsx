@@ -130,7 +130,7 @@ export function GovernorateField<T extends FieldValues>(
 const styles = StyleSheet.create({
   value: {
     justifyContent: 'space-between',
-    paddingEnd: space.lg,
+
     paddingVertical: space.sm,
   },
 });

@@ -1,5 +1,5 @@
 import { Image, StyleSheet } from 'react-native';
-import { explain } from '../../api/errors';
+import { explain, hasCode } from '../../api/errors';
 import { useLocale } from '../../i18n';
 import { colors, radius, space, tones } from '../../theme';
 import { Badge } from '../Badge';
@@ -27,6 +27,9 @@ function UploadState({
   hasCover,
 }: Omit<PhotosFieldProps, 'label'> & { upload: Upload }) {
   const { t } = useLocale();
+  if (hasCode(upload.failure, 'not_a_picture', 'photo_too_large')) {
+    return null;
+  }
   if (upload.failure) {
     return (
       <Button

@@ -58,7 +58,7 @@ export function usePhotoUploads(most: number, initial: Upload[] = []) {
         return;
       }
       if (picked.length > room) {
-        toastProblem(t('problems.too_many', { limit: most }));
+        toastProblem(t('problems.too_many_items', { limit: most }));
       }
       const added = picked
         .slice(0, room)

@@ -16,7 +16,15 @@ export function Frame({
   const paddingBottom =
     useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   return (
-    <View style={[styles.screen, { paddingBottom }]}>
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingBottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        },
+      ]}
+    >
       {/* Drawn edge to edge, Android no longer resizes for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <View

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { ListReading } from '../../api/reads';
 import {
-  ChipGroup,
+  FilterChip,
   InnerFrame,
   PagedList,
+  Row,
   SearchBox,
   type EmptyStateProps,
   type ShownStatus,
@@ -19,10 +20,10 @@ export function useAllClear(): EmptyStateProps {
 
 /** A queue's search and status. The first status is the one that waits for staff. */
 export function useQueueFilter<S extends ShownStatus>(choices: readonly S[]) {
-  const [status, setStatus] = useState(choices[0]);
+  const [status, setStatus] = useState<S>();
   const [q, setSearch] = useState('');
   return {
-    query: { status, q: status === choices[0] ? '' : q },
+    query: { status, q },
     choices,
     setStatus,
     setSearch,
@@ -45,7 +46,8 @@ export function QueueFrame<T extends { id: string }, S extends ShownStatus>({
 }: QueueFrameProps<T, S>) {
   const { t } = useLocale();
   const allClear = useAllClear();
-  const searching = filter && filter.query.status !== filter.choices[0];
+  const searching = filter?.query.q || filter?.query.status;
+  const labelOf = (status: ShownStatus) => t(`status.${status}`);
   return (
     <InnerFrame title={title}>
       <PagedList
@@ -57,21 +59,18 @@ export function QueueFrame<T extends { id: string }, S extends ShownStatus>({
       >
         {filter && (
           <>
-            <ChipGroup
-              label={t('common.status')}
-              options={filter.choices.map(value => ({
-                value,
-                label: t(`status.${value as ShownStatus}`),
-              }))}
-              chosen={filter.query.status}
-              onChoose={filter.setStatus}
-            />
-            {searching && (
-              <SearchBox
-                label={t('common.search')}
-                onSearch={filter.setSearch}
+            <SearchBox label={t('common.search')} onSearch={filter.setSearch} />
+            <Row>
+              <FilterChip
+                title={t('common.status')}
+                all={labelOf(filter.choices[0])}
+                options={filter.choices
+                  .slice(1)
+                  .map(value => ({ value, label: labelOf(value) }))}
+                value={filter.query.status}
+                onChange={filter.setStatus}
               />
-            )}
+            </Row>
           </>
         )}
       </PagedList>

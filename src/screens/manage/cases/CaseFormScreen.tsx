@@ -34,12 +34,10 @@ import {
 import { Pencil, Shapes, ShieldCheck } from '../../../components/icons';
 import { useLocale } from '../../../i18n';
 
-const typedCase = caseContent
-  .omit({ photos: true })
-  .extend({
-    target_iqd: field.typedWhole(targetRange),
-    consent: z.boolean().refine(Boolean),
-  });
+const typedCase = caseContent.omit({ photos: true }).extend({
+  target_iqd: field.typedWhole(targetRange),
+  consent: z.boolean().refine(Boolean),
+});
 
 export function CaseFormScreen({
   route,
