@@ -47,17 +47,20 @@ export function addDevRoutes(
   app.get(
     '/dev/checkout/:id',
     {
-      helmet: false,
       schema: {
         hide,
         params: field.byId,
         querystring: z.object({ amount: z.coerce.number(), language }),
       },
     },
-    async ({ params, query }, reply) =>
-      reply
+    async ({ params, query }, reply) => {
+      // A gateway's page has scripts of its own, and the browser build shows it in a frame.
+      reply.raw.removeHeader('content-security-policy');
+      reply.raw.removeHeader('x-frame-options');
+      return reply
         .type('text/html; charset=utf-8')
-        .send(checkoutPage(params.id, query.amount, query.language)),
+        .send(checkoutPage(params.id, query.amount, query.language));
+    },
   );
 
   const outcome = z.object({

@@ -1,8 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
 import type { PgBoss } from 'pg-boss';
 import type { Adapters } from './adapters';
-import type { Database } from './db/connect';
+import type { connect } from './db/connect';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -12,11 +11,9 @@ export interface Clock {
 export const systemClock: Clock = { now: () => new Date() };
 
 /** What every part of a running server can use. */
-export interface Context extends Adapters {
+export interface Context extends Adapters, ReturnType<typeof connect> {
   settings: Settings;
   clock: Clock;
-  db: Database;
-  pool: Pool;
   boss: PgBoss;
   log: FastifyBaseLogger;
 }

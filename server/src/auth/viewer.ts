@@ -15,24 +15,15 @@ const TOUCH_EVERY = 10 * MINUTE;
 const viewerColumns = sql`u.id, u.role = 'staff' as staff, u.language,
   (select id from posters where owner_user_id = u.id) as poster_id`;
 
-const statementNames = new Map<string, string>();
-
-/** Runs a view's query. Each connection plans it once, unless the view asks otherwise. */
 async function run<R extends { body: string | null }, T>(
-  { db, pool }: Context,
+  { db, read }: Context,
   query: Sql,
   view?: View<T>,
 ): Promise<R | undefined> {
-  const { sql: text, parameters } = query.compile(db);
-  const name = statementNames.get(text) ?? `view${statementNames.size}`;
-  statementNames.set(text, name);
-  const {
-    rows: [row],
-  } = await pool.query<R>({
-    name: view?.replan ? undefined : name,
-    text,
-    values: [...parameters],
-  });
+  const compiled = query.compile(db);
+  const row: R | undefined = (
+    await (view?.searches ? db.executeQuery(compiled) : read(compiled))
+  ).rows[0];
   return row?.body && view?.present
     ? { ...row, body: JSON.stringify(view.present(JSON.parse(row.body))) }
     : row;

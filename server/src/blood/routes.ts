@@ -77,7 +77,7 @@ export function bloodRoutes(api: Router, context: Context) {
           q && matches('r', q),
         ],
         order: overdue ? { keys: { 'r.needed_by': 'date' } } : mostUrgentFirst,
-        replan: !!q,
+        searches: !!q,
         cursor,
       }),
   );

@@ -32,7 +32,7 @@ export function caseRoutes(api: Router, context: Context) {
       ],
       among: category && { column: 'c.category_id', values: category },
       order: newestFirst('c.approved_at'),
-      replan: !!q,
+      searches: !!q,
       cursor,
     }),
   );
@@ -59,7 +59,7 @@ export function caseRoutes(api: Router, context: Context) {
       return page(managed, {
         where: [queue.rows, q && matches('c', q)],
         order: oldestFirst(queue.since),
-        replan: !!q,
+        searches: !!q,
         cursor,
       });
     },

@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { createReader } from './reader';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -23,6 +24,7 @@ export function connect(connectionString: string, max = 10) {
     idleTimeoutMillis: 300_000,
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
+    pipeline: true,
     // Compiling these short queries would cost more than running them.
     options: '-c jit=off -c datestyle=ISO',
   });
@@ -30,7 +32,7 @@ export function connect(connectionString: string, max = 10) {
   const db: Database = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
   });
-  return { pool, db };
+  return { pool, db, read: createReader(pool) };
 }
 
 const OUTAGE_CODE =

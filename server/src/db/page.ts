@@ -39,68 +39,79 @@ interface Selection {
   among?: { column: string; values: readonly string[] };
   order: Order;
   cursor?: string;
-  replan?: boolean;
+  searches?: boolean;
 }
 
-function readCursor(cursor: string, types: (keyof typeof keyTypes)[]) {
+type Key = [column: string, type: keyof typeof keyTypes];
+
+function readCursor(cursor: string, keys: Key[]) {
   const values = cursor.split('_');
   if (
-    values.length !== types.length ||
-    types.some((type, at) => !keyTypes[type].safeParse(values[at]).success)
+    values.length !== keys.length ||
+    keys.some(([, type], at) => !keyTypes[type].safeParse(values[at]).success)
   ) {
     throw invalid('cursor');
   }
   return sql.join(
-    values.map((value, at) => sql`${value}::${sql.raw(types[at])}`),
+    keys.map(([, type], at) => sql`${values[at]}::${sql.raw(type)}`),
   );
+}
+
+/** The last item's keys as a JSON string, or null on the last page. */
+function nextCursor(keys: Key[]) {
+  const last = keys.map(
+    ([column, type]) =>
+      `${type === 'timestamptz' ? 'iso' : ''}((array_agg(${column}))[${PAGE_SIZE}])`,
+  );
+  return sql.raw(
+    `case when count(*) > ${PAGE_SIZE} then to_json(concat_ws('_', ${last})) else 'null' end`,
+  );
+}
+
+/** The page's rows, and one more to show whether another page follows. */
+function rowsOf(
+  from: string,
+  keys: Key[],
+  { where = [], among, order, cursor }: Selection,
+) {
+  const alias = sql.raw(from.split(' ')[1]);
+  const columns = keys.map(([column]) => column);
+  const first = sql.raw(
+    `order by ${columns.map(column => (order.descending ? `${column} desc` : column))} limit ${PAGE_SIZE + 1}`,
+  );
+  const only = among?.values.length === 1 ? among.values[0] : undefined;
+
+  const conditions = [
+    sql`true`,
+    ...where,
+    among && sql`${sql.raw(among.column)} = ${only ?? sql`wanted`}`,
+    cursor &&
+      sql`${sql.raw(`(${columns}) ${order.descending ? '<' : '>'}`)} (${readCursor(cursor, keys)})`,
+  ].filter(Boolean);
+  const range = sql`select * from ${sql.raw(from)} where ${sql.join(conditions, sql` and `)} ${first}`;
+  return among && only === undefined
+    ? sql`select ${alias}.* from unnest(array[${sql.join(among.values)}]::text[]) wanted,
+        lateral (${range}) ${alias} ${first}`
+    : range;
 }
 
 /** One page of a list, on a keyset cursor that ends in the id. */
 export function page<T>(
   { from, select, present }: Listing<T>,
-  { where = [], among, order, cursor, replan }: Selection,
+  selection: Selection,
 ): View<Page<T>> {
   const alias = from.split(' ')[1];
-  const keys = Object.entries({
-    ...order.keys,
-    [`${alias}.id`]: 'uuid' as const,
-  });
-  const columns = keys.map(([column]) => column);
-  const sorted = `order by ${columns.map(column => (order.descending ? `${column} desc` : column))}`;
-  const firstRows = sql.raw(`${sorted} limit ${PAGE_SIZE + 1}`);
-  const nextCursor = keys.map(([column, type]) =>
-    type === 'timestamptz' ? `iso(${column})` : column,
-  );
-
-  const conditions = [
-    sql`true`,
-    ...where,
-    among && sql.raw(`${among.column} = wanted`),
-    cursor &&
-      sql`${sql.raw(`(${columns}) ${order.descending ? '<' : '>'}`)} (${readCursor(
-        cursor,
-        keys.map(([, type]) => type),
-      )})`,
-  ].filter(Boolean);
-  const range = sql`select * from ${sql.raw(from)} where ${sql.join(conditions, sql` and `)} ${firstRows}`;
-  const rows = among
-    ? sql`select ${sql.raw(alias)}.* from unnest(array[${sql.join(among.values)}]::text[]) wanted,
-        lateral (${range}) ${sql.raw(alias)} ${firstRows}`
-    : range;
-
-  const envelope = sql.raw(`
-    '{"items":[' || coalesce(string_agg(item, ',' order by place), '') || '],"next_cursor":' ||
-    case when count(*) > ${PAGE_SIZE} then '"' || max(cursor) || '"' else 'null' end || '}'`);
+  const keys: Key[] = [
+    ...Object.entries(selection.order.keys),
+    [`${alias}.id`, 'uuid'],
+  ];
+  // The aggregates read the sorted rows directly, so they keep their order.
+  const items = sql`(array_agg(${object(sql`select ${select}`)}::text))[:${sql.lit(PAGE_SIZE)}]`;
   return {
-    query: sql`select ${envelope} from (
-      select place,
-        ${sql.raw(`case when place = ${PAGE_SIZE} then concat_ws('_', ${nextCursor}) end`)} as cursor,
-        case when place <= ${sql.lit(PAGE_SIZE)} then ${object(sql`select ${select}`)}::text end as item
-      from (
-        select *, row_number() over (${sql.raw(sorted)}) as place from (${rows}) ${sql.raw(alias)}
-      ) ${sql.raw(alias)}) listed`,
+    query: sql`select concat('{"items":[', array_to_string(${items}, ','), '],"next_cursor":', ${nextCursor(keys)}, '}')
+      from (${rowsOf(from, keys, selection)}) ${sql.raw(alias)}`,
     present:
       present && (reply => ({ ...reply, items: reply.items.map(present) })),
-    replan,
+    searches: selection.searches,
   };
 }

@@ -11,8 +11,8 @@ export interface View<T> {
   query: Sql;
   /** Adds what SQL cannot, such as signed addresses. */
   present?: (reply: T) => T;
-  /** Plan it for these very values each time, as a search needs. */
-  replan?: boolean;
+  /** A search is planned for its own words each time, and no other read waits behind it. */
+  searches?: boolean;
 }
 
 /** The one row of a query, as a JSON object. */

@@ -1,18 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import pino from 'pino';
 import semver from 'semver';
 import type { Settings } from '../settings';
 import { sendError } from './errors';
 import { describeError, logRequest } from './logging';
 import { Refusal } from './refusal';
+
+// Fastify's own plugin would build these again for every request.
+const securityHeaders = helmet({
+  // These speak only to browsers and plug-ins that are gone, and every byte counts on 3G.
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      imgSrc: ["'self'", 'data:'],
+      styleSrc: ["'unsafe-inline'"],
+    },
+  },
+});
 
 function isTooOld(header: unknown, oldest: string | undefined) {
   const version = oldest && typeof header === 'string' && semver.valid(header);
@@ -31,6 +48,7 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     genReqId: () => randomUUID(),
     logger: {
       level: settings.LOG_LEVEL,
+      stream: pino.destination({ minLength: 8192, periodicFlush: 200 }),
       serializers: { err: describeError, req: ({ method }) => ({ method }) },
     },
     logController: new LogController({ disableRequestLogging: true }),
@@ -55,16 +73,6 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
       body ? parseJson(request, body, done) : done(null),
   );
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'none'"],
-        imgSrc: ["'self'", 'data:'],
-        styleSrc: ["'unsafe-inline'"],
-      },
-    },
-  });
   await app.register(etag, { weak: true });
   await app.register(compress, {
     encodings: ['gzip'],
@@ -82,6 +90,9 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     },
   });
 
+  app.addHook('onRequest', (request, reply, done) =>
+    securityHeaders(request.raw, reply.raw, () => done()),
+  );
   app.addHook('onRequest', (request, reply, done) => {
     reply
       .header('x-request-id', request.id)

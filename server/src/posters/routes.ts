@@ -42,7 +42,7 @@ export function posterRoutes(api: Router) {
           q && matches('p', q),
         ],
         order: oldestFirst('p.created_at'),
-        replan: !!q,
+        searches: !!q,
         cursor,
       }),
   );
