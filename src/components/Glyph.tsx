@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLocale } from '../i18n';
 import { colors, radius, tones, type Tone } from '../theme';
+import { ScreenDirection } from './Layout';
 
 export type Icon = LucideIcon;
 
@@ -21,7 +21,7 @@ export function Glyph({
   size = 20,
   mirrors,
 }: GlyphProps) {
-  const { direction } = useLocale();
+  const direction = useContext(ScreenDirection);
   return (
     <View aria-hidden style={mirrors && direction === 'rtl' && styles.turned}>
       <Shape color={color} size={size} />

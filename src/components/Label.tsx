@@ -1,8 +1,9 @@
 import { directionOfText, hasArabicScript } from '@himma/contract';
+import { useContext } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
-import { useLocale } from '../i18n';
 import { dirProp } from '../i18n/language';
 import { colors, typeStyle, type TypeVariant } from '../theme';
+import { ScreenDirection } from './Layout';
 
 export interface LabelProps extends Omit<TextProps, 'children'> {
   children: string;
@@ -28,9 +29,9 @@ export function Label({
   style,
   ...rest
 }: LabelProps) {
-  const locale = useLocale();
+  const screenDirection = useContext(ScreenDirection);
   const direction =
-    (reads === 'own' ? directionOfText(children) : reads) ?? locale.direction;
+    (reads === 'own' ? directionOfText(children) : reads) ?? screenDirection;
   return (
     <Text
       {...dirProp(direction)}

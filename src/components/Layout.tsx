@@ -1,3 +1,5 @@
+import type { Direction } from '@himma/contract';
+import { createContext } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLocale } from '../i18n';
 import { dirProp } from '../i18n/language';
@@ -64,15 +66,19 @@ export function Row({
   );
 }
 
+export const ScreenDirection = createContext<Direction>('rtl');
+
 /** A root that follows the language at once. The app has one, and so does each modal. */
 export function Mirrored({ style, ...rest }: ViewProps) {
   const { direction } = useLocale();
   return (
-    <View
-      {...dirProp(direction)}
-      {...rest}
-      style={[styles.grow, { direction }, style]}
-    />
+    <ScreenDirection value={direction}>
+      <View
+        {...dirProp(direction)}
+        {...rest}
+        style={[styles.grow, { direction }, style]}
+      />
+    </ScreenDirection>
   );
 }
 

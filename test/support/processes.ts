@@ -1,12 +1,18 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
-const node = entry => [process.execPath, ['--import', 'tsx', entry]];
+const { scripts } = JSON.parse(readFileSync(`${root}package.json`, 'utf8'));
+/** Node with the arguments of an npm script, or else those that run a file. */
+const node = entry => [
+  process.execPath,
+  scripts[entry]?.split(' ').slice(1) ?? ['--import', 'tsx', entry],
+];
 const cleanEnv = env => ({
   PATH: process.env.PATH,
   PGUSER: process.env.PGUSER,
@@ -26,7 +32,7 @@ export const run = (program, args, options = {}) =>
   );
 
 export function admin(databaseUrl, ...words) {
-  const [program, args] = node('server/src/admin/main.ts');
+  const [program, args] = node('admin');
   return run(program, [...args, ...words], {
     env: cleanEnv({ DATABASE_URL: databaseUrl }),
   });
@@ -44,12 +50,12 @@ export const productionEnv = databaseUrl => ({
 
 /** Runs the production entry where it is expected to refuse. */
 export const failToStart = env =>
-  run(...node('server/src/main.ts'), { env: cleanEnv(env), timeout: 60_000 });
+  run(...node('server'), { env: cleanEnv(env), timeout: 60_000 });
 
 /** Starts a server in a process of its own, and waits until it listens. */
 export async function startProcess(
   env,
-  { entry = 'server/src/main.ts', keepLog = true } = {},
+  { entry = 'server', keepLog = true } = {},
 ) {
   const port = env.PORT ?? (await getPort({ host: '127.0.0.1' }));
   const child = spawn(...node(entry), {

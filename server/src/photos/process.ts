@@ -6,7 +6,7 @@ const MAX_PIXELS = 60_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
 const sizes = {
-  list: { side: 640, bytes: 30_000 },
+  list: { side: 640, bytes: 25_000 },
   detail: { side: 1280, bytes: 160_000 },
 };
 
