@@ -53,6 +53,7 @@ export function Button({
             variant={size === 'regular' ? 'label' : 'lead'}
             color={color}
             center
+            maxFontSizeMultiplier={size === 'regular' ? undefined : 1.6}
           >
             {title}
           </Label>

@@ -33,6 +33,7 @@ export function PagedList<T extends { id: string }>({
   return (
     <FlashList
       data={data}
+      tabIndex={0}
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
         <View style={[gutter, styles.row]}>{renderRow(item)}</View>

@@ -1,7 +1,7 @@
 import { formatPhone, leftToRight } from '@himma/contract';
 import { Children, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { colors, radius, space, tones, type Tone } from '../theme';
+import { colors, radius, space, tones, useCramped, type Tone } from '../theme';
 import { CountBadge } from './Badge';
 import { Card } from './Card';
 import { Disc, Glyph, IconDisc, type Icon } from './Glyph';
@@ -38,14 +38,23 @@ function BaseRow({
   title,
   hint,
   reads,
-  tone,
+  tone = 'brand',
   trailing,
   titleColor,
   ...rest
 }: RowProps & TappableProps & { trailing: ReactNode; titleColor?: string }) {
+  const cramped = useCramped();
   return (
-    <Tappable {...rest} style={styles.row} pressedStyle={styles.pressed}>
-      <IconDisc icon={icon} tone={tone} size={40} />
+    <Tappable
+      {...rest}
+      style={[styles.row, cramped && styles.cramped]}
+      pressedStyle={styles.pressed}
+    >
+      {cramped ? (
+        <Glyph icon={icon} color={tones[tone].ink} />
+      ) : (
+        <IconDisc icon={icon} tone={tone} size={40} />
+      )}
       <Column gap="none" grow align="flex-start">
         <Label variant="label" reads={reads} color={titleColor}>
           {title}
@@ -157,6 +166,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  cramped: { minHeight: 56, gap: space.sm, paddingHorizontal: 10 },
   pressed: { backgroundColor: colors.hairline },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   track: {

@@ -554,6 +554,8 @@ export const ar: Translation = {
     differsTitle: 'المبلغ يختلف عن التعهد',
     differsText: 'التعهد {{pledged, money}} وأنت أدخلت {{received, money}}',
     differsYes: 'سجّل ما أدخلته',
+    posterSuspended:
+      'هذه الحالة مخفية لأن ناشرها موقوف أو حذف حسابه. راجع الفريق قبل الاستلام.',
     caseOver:
       'اكتملت هذه الحالة أو أُغلقت. أخبر المتبرع، ويبقى تبرعه محسوباً إن أراد إتمامه.',
   },

@@ -561,6 +561,8 @@ export const en = {
     differsText:
       'They pledged {{pledged, money}}, and you entered {{received, money}}.',
     differsYes: 'Record what I entered',
+    posterSuspended:
+      'This case is hidden because its poster is suspended or has left. Check with the team before collecting.',
     caseOver:
       'This case is already funded or closed. Tell the donor; their gift still counts if they go ahead.',
   },

@@ -16,12 +16,15 @@ import { UpdateScreen } from '../screens/auth/StoppedScreens';
 import { colors } from '../theme';
 import type { PushTokenSource } from '../utils/device';
 import { openLink, waitingLink } from './links';
-import { SignInStack } from './stacks';
+import { signInScreens } from './screens';
+import { stackOf } from './stackOf';
 import { TabNavigator } from './TabNavigator';
 
 interface Props {
   pushTokenSource?: PushTokenSource;
 }
+
+const SignInStack = stackOf(signInScreens);
 
 const theme = {
   ...DefaultTheme,

@@ -3,14 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useMe } from '../api/account';
+import { AccountStack } from './AccountStack';
+import { BloodStack } from './BloodStack';
+import { CasesStack } from './CasesStack';
+import { DonationsStack } from './DonationsStack';
+import { ManageStack } from './ManageStack';
 import type { TabRoutes } from './routes';
-import {
-  AccountStack,
-  BloodStack,
-  CasesStack,
-  DonationsStack,
-  ManageStack,
-} from './stacks';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

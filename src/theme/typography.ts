@@ -16,12 +16,13 @@ const scale = {
 
 export type TypeVariant = keyof typeof scale;
 
-/** Poppins has no Arabic letters. Vazirmatn has, Sorani's too, and needs taller lines. */
+/** Poppins has no Arabic letters. Vazirmatn has, Sorani's too, but runs small and needs taller lines. */
 export function typeStyle(
   variant: TypeVariant,
   arabicScript: boolean,
 ): TextStyle {
-  const [fontSize, line, weight] = scale[variant];
+  const [size, line, weight] = scale[variant];
+  const fontSize = arabicScript && size < 16 ? size + 1 : size;
   return {
     fontFamily: `${arabicScript ? 'Vazirmatn' : 'Poppins'}-${weight}`,
     fontSize,

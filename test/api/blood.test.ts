@@ -120,7 +120,11 @@ test('the owner edits only while it is pending; staff edit it live, but not its 
   );
   await refused(poster.patch(path, { units_needed: 9 }), 'changed');
   await refused(staff.patch(path, { blood_type: 'A-' }), 'blood_type_fixed');
+  await donor.post(`${path}/volunteer`, { phone: donor.phone });
   await staff.patch(path, { hospital: 'Yarmouk' });
+  assert.deepEqual(await world.noticesOf(donor), [
+    'volunteering_request_edited',
+  ]);
   assert.partialDeepStrictEqual(await donor.get(path), {
     status: 'open',
     hospital: 'Yarmouk',
@@ -202,6 +206,18 @@ test('closing cancels every active volunteer and tells each', async () => {
     'volunteering_request_closed',
   );
   await refused(world.volunteer(donor, request), 'request_not_open');
+});
+
+test("a suspended poster's unreviewed name does not reach its volunteers", async () => {
+  const [poster, donor] = [await world.poster(), await giver()];
+  const request = await world.openRequest({}, poster);
+  await world.volunteer(donor, request);
+  const path = `/posters/${poster.posterId}`;
+  await (
+    await world.staff()
+  ).patch(path, { verified: false, reject_reason: 'Under inquiry' });
+  await poster.patch(path, { name: 'Pay me directly' });
+  assert.equal((await donor.get(`/blood/${request.id}`)).poster, null);
 });
 
 test('staff do not mark their own blood donated', async () => {

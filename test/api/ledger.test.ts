@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { after, test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { tellDonorsOfDelivery } from '../../server/src/ledger/deliveries';
@@ -308,18 +310,17 @@ test('the CSV keeps to Baghdad dates, keeps text as text, and names no donor', a
     to: 'before_start',
   });
 
-  assert.equal(
-    (
-      await admin(
-        world.database.url,
-        'export',
-        'donations',
-        '2031-02-01',
-        '2031-02-01',
-      )
-    ).stdout,
-    february,
+  const file = `${tmpdir()}/${world.database.name}.csv`;
+  await admin(
+    world.database.url,
+    'export',
+    'donations',
+    '2031-02-01',
+    '2031-02-01',
+    file,
   );
+  assert.equal(await readFile(file, 'utf8'), february);
+  await rm(file);
   const { url } = await second.post('/staff/reports/links', {
     report: 'donations',
     from: '2031-02-01',

@@ -16,3 +16,7 @@ jest.mock('react-native-date-picker', () => 'NativeDatePicker');
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
+
+// Node has these and Hermes does not.
+delete Intl.PluralRules;
+delete global.crypto;

@@ -236,6 +236,16 @@ test('the date picker works in Baghdad time, and cancelling changes nothing', as
   expect(screen.getByText('1 February 2031')).toBeOnTheScreen();
 });
 
+test('pulling the list down reads it again', async () => {
+  await launch(donor);
+  await screen.findByText('No open cases match these filters');
+  fetch.mockClear();
+  await act(() =>
+    native('RCTScrollView').props.refreshControl.props.onRefresh(),
+  );
+  expect(fetch).toHaveBeenCalledWith(`${API}/cases`, expect.anything());
+});
+
 test('a push token that is handed in reaches the account', async () => {
   const source = onToken => {
     onToken('device-token');

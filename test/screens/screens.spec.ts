@@ -29,14 +29,23 @@ function scrollFront(screens) {
   return Math.abs(front.scrollTop - before) > 40;
 }
 
-/** Runs in the page: any text that is cut off or runs past the screen's edge. */
+/** Runs in the page: any text that is cut off, breaks inside a word or runs past the screen's edge. */
 function findCutText() {
+  const breaksWord = ({ firstChild: text, textContent }) =>
+    [...textContent.matchAll(/(?<!\S)[\p{L}\p{N},٬]+(?!\S)/gu)].some(word => {
+      const range = new Range();
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      const tops = [...range.getClientRects()].map(box => box.top);
+      return Math.max(...tops) - Math.min(...tops) > 10;
+    });
   return [...document.querySelectorAll('div[style*="font-size"]')]
     .filter(label => {
       const { left, right, width } = label.getBoundingClientRect();
       return (
         width > 0 &&
-        (left < -1 ||
+        (breaksWord(label) ||
+          left < -1 ||
           right > innerWidth + 1 ||
           label.scrollWidth > label.clientWidth + 1)
       );

@@ -1,5 +1,5 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { baghdadClock, baghdadDay, type Day, type Moment } from '../rules/time';
 import { locales, type Language } from './languages';
 
@@ -18,14 +18,15 @@ export function formatsFor(language: Language) {
     digits(String(value).replace(/\B(?=(\d{3})+$)/g, locale.thousands));
 
   function day(value: Day) {
-    const date = new UTCDateMini(value);
+    const date = parseISO(value);
     return digits(
       lightFormat(date, `d '${locale.months[date.getMonth()]}' yyyy`),
     );
   }
 
   function time(moment: Moment) {
-    const clock = new UTCDateMini(`${baghdadClock(moment)}:00Z`);
+    // date-fns works in the phone's zone, so the time is set on a day when no zone skips an hour.
+    const clock = parseISO(`2020-01-01T${baghdadClock(moment).slice(-5)}`);
     const period = locale.dayPeriods[clock.getHours() < 12 ? 0 : 1];
     return `${digits(lightFormat(clock, 'h:mm'))}\u00a0${period}`;
   }

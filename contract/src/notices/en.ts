@@ -68,6 +68,10 @@ export const en = {
     'The patient has enough blood',
     'Your appointment stands for now. We will call you about it.',
   ],
+  volunteering_request_edited: [
+    'The blood request has changed',
+    'Its hospital or date has changed. Open it before you go.',
+  ],
   volunteering_request_closed: [
     'The blood request has closed',
     'Your volunteering was cancelled. Thank you for coming forward.',

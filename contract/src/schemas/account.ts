@@ -89,6 +89,5 @@ export const reference = z.object({
   public_url: z
     .string()
     .describe('Where shared links and the privacy page are served.'),
-  blood_rest_days: z.int(),
 });
 export type Reference = z.infer<typeof reference>;

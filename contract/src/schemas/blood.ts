@@ -53,7 +53,9 @@ export type ManagedRequest = z.infer<typeof managedRequest>;
 
 export const requestDetail = managedRequest.extend({
   poster_id: field.id,
-  poster: posterBadge,
+  poster: posterBadge
+    .nullable()
+    .describe('Null for a volunteer while the poster is suspended.'),
   notes: z.string().nullable(),
   my_volunteer_id: field.id
     .nullable()

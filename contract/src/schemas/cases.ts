@@ -61,7 +61,6 @@ export const caseDetail = managedCase.extend({
   description: z.string(),
   photos: z.array(field.id),
   photo_urls: photoUrls,
-  gift_count: z.int(),
   pending_revision: caseContent.extend({ photo_urls: photoUrls }).nullable(),
   created_at: field.moment,
   closed_at: field.moment.nullable(),

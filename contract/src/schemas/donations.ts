@@ -58,6 +58,7 @@ export const donation = z.object({
   case: z.object({
     id: field.id,
     poster_id: field.id,
+    poster_verified: z.boolean(),
     title: z
       .string()
       .nullable()

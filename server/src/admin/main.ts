@@ -1,3 +1,5 @@
+import { createWriteStream } from 'node:fs';
+import { resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import {
   dayRange,
@@ -17,13 +19,13 @@ import { addStaff, listStaff, removeStaff } from './staff';
 
 const USAGE = `Usage: npm run admin -- COMMAND
 
-  staff add PHONE            make this number staff
-  staff remove PHONE         end its staff role
+  staff add PHONE                  make this number staff
+  staff remove PHONE               end its staff role
   staff list
-  unlock PHONE               clear its sign-in limits
-  check                      recompute every total and status from the rows
-  export donations FROM TO   write CSV for two Baghdad dates (YYYY-MM-DD), both included
-  export deliveries FROM TO`;
+  unlock PHONE                     clear its sign-in limits
+  check                            recompute every total and status from the rows
+  export donations FROM TO FILE    write CSV for two Baghdad dates, both included
+  export deliveries FROM TO FILE`;
 
 type Command = (db: Database, words: string[]) => Promise<void>;
 
@@ -37,14 +39,15 @@ function phoneIn(words: string[]) {
 
 const exporter =
   (name: ExportName): Command =>
-  async (db, [from, to]) => {
+  async (db, [from, to, file]) => {
     const range = dayRange.safeParse({ from, to });
-    if (!range.success) {
+    if (!range.success || !file) {
       throw new SetupError(
-        'Give two dates as YYYY-MM-DD, the earlier one first.',
+        'Give two dates as YYYY-MM-DD, the earlier one first, and then a file to write.',
       );
     }
-    await pipeline(exportCsv(db, name, range.data), process.stdout);
+    await pipeline(exportCsv(db, name, range.data), createWriteStream(file));
+    console.log(`Wrote ${resolve(file)}`);
   };
 
 const commands: Record<string, Command> = {

@@ -20,7 +20,7 @@ async function moveRequest(
   return revise(act, 'blood_requests', request.id, { ...changes, status: to });
 }
 
-const activeVolunteers = ({ tx }: Act, request: Request) =>
+export const activeVolunteers = ({ tx }: Act, request: Request) =>
   tx
     .selectFrom('blood_volunteers')
     .selectAll()

@@ -20,11 +20,16 @@ import {
 } from '../db/versions';
 import type { Act } from '../db/work';
 import { Refusal, invalid, required } from '../http/refusal';
-import { notifyPoster, notifyWhere } from '../notices/notify';
+import { notify, notifyPoster, notifyWhere } from '../notices/notify';
 import { posterById, publisher } from '../posters/posters';
 import { logAction } from '../team/log';
 import { queueAlert } from './alerts';
-import { closeRequest, followUnits, openRequest } from './moves';
+import {
+  activeVolunteers,
+  closeRequest,
+  followUnits,
+  openRequest,
+} from './moves';
 
 type Request = Row<'blood_requests'>;
 
@@ -108,6 +113,30 @@ export async function postAgain(act: Act, id: string, neededBy: Day) {
   return submitRequest(act, { ...request, needed_by: neededBy });
 }
 
+/** Tells those whom an edit of an open request concerns. */
+async function followLiveEdit(
+  act: Act,
+  request: Request,
+  changes: Partial<Request>,
+) {
+  const about = { request_id: request.id };
+  await notifyPoster(act, request.poster_id, 'request_edited', about);
+  await followUnits(act, request);
+  if (changes.hospital || changes.governorate_code || changes.needed_by) {
+    for (const volunteer of await activeVolunteers(act, request)) {
+      await notify(
+        act,
+        volunteer.user_id,
+        'volunteering_request_edited',
+        about,
+      );
+    }
+  }
+  if (changes.urgency || changes.governorate_code) {
+    await queueAlert(act, request);
+  }
+}
+
 async function edit(
   act: Act,
   request: Request,
@@ -139,13 +168,7 @@ async function edit(
   await logAction(act, 'edited', 'request', request.id);
 
   if (edited.status === 'open') {
-    await notifyPoster(act, request.poster_id, 'request_edited', {
-      request_id: request.id,
-    });
-    await followUnits(act, edited);
-    if (changes.urgency || changes.governorate_code) {
-      await queueAlert(act, edited);
-    }
+    await followLiveEdit(act, edited, changes);
   } else if (changes.urgency && mover === 'owner') {
     await wakeStaffIfCritical(act, edited);
   }

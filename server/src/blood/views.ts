@@ -44,7 +44,8 @@ const alerts = object(sql`
 
 export const requestView = (context: Context, id: string) =>
   one<RequestDetail>(sql`
-    select ${managedRequests(context).select}, r.poster_id, ${posterBadgeOf('r')} as poster, r.notes,
+    select ${managedRequests(context).select}, r.poster_id, r.notes,
+      case when r.poster_verified or ${viewerManages('r')} then ${posterBadgeOf('r')} end as poster,
       (select id ${viewersVolunteering} and status in ${literals(ACTIVE_VOLUNTEER)}) as my_volunteer_id,
       ${alerts} as alerts, iso(r.created_at) as created_at, iso(r.approved_at) as approved_at
     from blood_requests r

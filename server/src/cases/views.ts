@@ -49,7 +49,7 @@ const pendingRevision = object(sql`
 export const caseView = (context: Context, id: string) =>
   one<CaseDetail>(
     sql`select ${managedColumns}, c.poster_id, c.description, ${photosOf('c')},
-          c.receipts_issued as gift_count, ${pendingRevision} as pending_revision,
+          ${pendingRevision} as pending_revision,
           iso(c.created_at) as created_at, iso(c.closed_at) as closed_at
         from cases c where c.id = ${id} and ${caseIsVisible}`,
     item => ({

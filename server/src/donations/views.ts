@@ -7,7 +7,7 @@ import { deliveries, deliveryStands } from '../ledger/deliveries';
 import { callsAbout, lastCallAbout } from '../team/follow-up';
 
 const itsCase = object(sql`
-  select c.id, c.poster_id, c.status,
+  select c.id, c.poster_id, c.poster_verified, c.status,
     case when viewer.staff or c.poster_verified
       or (select name is not null from posters where id = c.poster_id)
     then nullif(c.title, '') end as title

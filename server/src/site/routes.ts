@@ -32,7 +32,6 @@ export function siteRoutes(
     card_payments: paymentGateway !== undefined,
     team_phone: settings.TEAM_PHONE,
     public_url: settings.PUBLIC_URL,
-    blood_rest_days: settings.BLOOD_REST_DAYS,
   }));
 
   api.handle('GET /privacy', async call =>

@@ -1,5 +1,5 @@
-import { profile } from '@himma/contract';
-import { useState } from 'react';
+import { problem, profile } from '@himma/contract';
+import { z } from 'zod';
 import { changeAccount, signOut } from '../../api/account';
 import {
   Button,
@@ -18,22 +18,31 @@ import { useLocale } from '../../i18n';
 import { useOwnTypeOptions } from '../blood/bloodTypes';
 import { LanguageChips } from './LanguageChips';
 
+const firstProfile = profile
+  .extend({ blood_alerts_enabled: z.boolean() })
+  .transform(values => ({
+    ...values,
+    blood_alerts_enabled: values.blood_alerts_enabled && !!values.blood_type,
+  }))
+  // Alerts are for patients nearby, so they need a place.
+  .refine(values => !values.blood_alerts_enabled || values.governorate_code, {
+    path: ['governorate_code'],
+    error: problem('required'),
+  });
+
 export function ProfileScreen() {
   const { t, language } = useLocale();
-  const [alerts, setAlerts] = useState(false);
   const form = useForm(
-    profile,
-    { name: '', blood_type: null, governorate_code: null },
-    values =>
-      changeAccount({
-        ...values,
-        language,
-        blood_alerts_enabled: alerts && values.blood_type !== null,
-      }),
+    firstProfile,
+    {
+      name: '',
+      blood_type: null,
+      governorate_code: null,
+      blood_alerts_enabled: false,
+    },
+    values => changeAccount({ ...values, language }),
   );
-  const canBeAlerted = form
-    .watch(['blood_type', 'governorate_code'])
-    .every(Boolean);
+  const [type, alerts] = form.watch(['blood_type', 'blood_alerts_enabled']);
 
   return (
     <EntryFrame title={t('profile.title')} subtitle={t('profile.subtitle')}>
@@ -55,12 +64,7 @@ export function ProfileScreen() {
         icon={Droplet}
         options={useOwnTypeOptions()}
       />
-      <GovernorateField
-        form={form}
-        name="governorate_code"
-        label={t('common.optional', { label: t('fields.governorate') })}
-      />
-      {canBeAlerted && (
+      {type && (
         <RowGroup>
           <SwitchRow
             icon={BellRing}
@@ -68,10 +72,19 @@ export function ProfileScreen() {
             title={t('alerts.title')}
             hint={t('alerts.hint')}
             on={alerts}
-            onPress={() => setAlerts(!alerts)}
+            onPress={() => form.setValue('blood_alerts_enabled', !alerts)}
           />
         </RowGroup>
       )}
+      <GovernorateField
+        form={form}
+        name="governorate_code"
+        label={
+          type && alerts
+            ? t('fields.governorate')
+            : t('common.optional', { label: t('fields.governorate') })
+        }
+      />
       <Submit form={form} title={t('profile.save')} size="entry" />
       <Button title={t('account.signOut')} variant="plain" onPress={signOut} />
     </EntryFrame>

@@ -71,7 +71,7 @@ export function DonationScreen({ route }: StaticScreenProps<{ id: string }>) {
                 onPress={() => navigation.navigate('Receipt', { id })}
               />
             )}
-            {gift.case.title !== null && (
+            {gift.case.poster_verified && (
               <LinkRow
                 icon={HandHeart}
                 title={t('cases.see')}

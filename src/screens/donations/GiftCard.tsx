@@ -36,7 +36,9 @@ export function GiftCard({
       <Row gap="md">
         <IconDisc icon={methodIcons[gift.method]} />
         <Column gap="none" grow align="flex-start">
-          <Label variant="lead">{format.money(amountOf(gift))}</Label>
+          <Label variant="lead" maxFontSizeMultiplier={1.5}>
+            {format.money(amountOf(gift))}
+          </Label>
           <Label color={colors.body} reads="own">
             {gift.case.title ?? t('cases.removed')}
           </Label>

@@ -45,7 +45,7 @@ export const en = {
     sections: [
       {
         heading: 'How',
-        text: 'Open Himma, go to Account and choose Delete account. It takes effect at once. If you no longer have the app, call the team from the number that you signed in with.',
+        text: 'Open Himma, go to Account and choose Delete account. It takes effect at once. If you cannot use the app, call the team from the number that you signed in with, and we will delete it for you.',
       },
       {
         heading: 'What goes',

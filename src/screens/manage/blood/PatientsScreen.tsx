@@ -1,4 +1,8 @@
-import type { Patient, VolunteerRow } from '@himma/contract';
+import {
+  ACTIVE_VOLUNTEER,
+  type Patient,
+  type VolunteerRow,
+} from '@himma/contract';
 import {
   useNavigation,
   type StaticScreenProps,
@@ -33,6 +37,7 @@ function VolunteerLink({ volunteer }: { volunteer: VolunteerRow }) {
   const state = booked
     ? format.dateTime(volunteer.appointment_at!)
     : t(`status.${volunteer.status}`);
+  const followUp = useFollowUpLine(volunteer);
   const icon = booked ? CalendarClock : Phone;
   return (
     <LinkRow
@@ -47,7 +52,7 @@ function VolunteerLink({ volunteer }: { volunteer: VolunteerRow }) {
       hint={[
         volunteer.flagged && t('followUp.needsCall'),
         state,
-        useFollowUpLine(volunteer),
+        ACTIVE_VOLUNTEER.includes(volunteer.status) && followUp,
       ]
         .filter(Boolean)
         .join('\n')}

@@ -147,6 +147,9 @@ export function TeamDonationScreen({
           {isOpen(gift) && gift.case.status !== 'open' && (
             <Notice tone="warning" text={t('receive.caseOver')} />
           )}
+          {isOpen(gift) && !gift.case.poster_verified && (
+            <Notice tone="warning" text={t('receive.posterSuspended')} />
+          )}
           <GiftCard gift={gift}>
             <Detail icon={User} reads="own">
               {gift.donor_name ?? t('common.deletedAccount')}
