@@ -1,2 +1,2 @@
-// `npx react-native-asset` links these into both native projects.
+// `npm run fonts` links these into both native projects.
 module.exports = { assets: ['./assets/fonts'] };

@@ -12,7 +12,7 @@ export function databaseBeside(url: string, name: string) {
   return address.href;
 }
 
-export const databaseName = (url: string) =>
+const databaseName = (url: string) =>
   decodeURIComponent(new URL(url).pathname.slice(1));
 
 export async function withDatabase<T>(

@@ -50,7 +50,7 @@ export function EmptyState({
   );
 }
 
-export function Spinner() {
+function Spinner() {
   const { t } = useLocale();
   return (
     <ActivityIndicator

@@ -43,7 +43,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const currentLocale = () => byTag.get(i18n.language)!;
+const currentLocale = () => byTag.get(i18n.language)!;
 
 // A sentence names how each value is written: {{amount, money}}.
 for (const name of ['money', 'figure', 'day', 'dateTime'] as const) {

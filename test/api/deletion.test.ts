@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { subjectOf } from '../../server/src/auth/sessions';
 import { allOf, refused } from '../support/client';
+import { admin } from '../support/processes';
 import { startWorld } from '../support/world';
 
 const world = await startWorld();
@@ -175,14 +176,23 @@ test("an individual poster's name and photos go at once, and their texts once th
   assert.deepEqual(await tablesHolding('Dialysis', 'Haifa'), []);
 });
 
-test("an organization's name and closed cases stay", async () => {
-  const poster = await world.poster({ name: 'Lasting Society' });
+test("the admin command deletes an account too, and an organization's name and cases stay", async () => {
+  const [poster, donor] = [
+    await world.poster({ name: 'Lasting Society' }),
+    await world.donor(),
+  ];
   const item = await world.openCase({}, poster);
-  await poster.delete('/me');
-  assert.partialDeepStrictEqual(
-    await (await world.donor()).get(`/cases/${item.id}`),
-    { status: 'closed', poster: { name: 'Lasting Society' } },
+  await world.cashGift(donor, item, 5000);
+  assert.equal(
+    (await admin(world.database.url, 'delete-account', poster.phone)).code,
+    0,
   );
+  await refused(poster.get('/me'), 'signed_out');
+  assert.equal((await world.pushesTo(donor)).length, 1);
+  assert.partialDeepStrictEqual(await donor.get(`/cases/${item.id}`), {
+    status: 'closed',
+    poster: { name: 'Lasting Society' },
+  });
 });
 
 test('a staff member hands in their cash first, and their pick-ups return to the queue', async () => {

@@ -15,6 +15,7 @@ import { forgetLimits } from '../http/limits';
 import { checkBooks } from '../ledger/checks';
 import { exportCsv } from '../ledger/exports';
 import { SetupError, databaseSettings, readSettings } from '../settings';
+import { deleteAccountOf } from './delete-account';
 import { addStaff, listStaff, removeStaff } from './staff';
 
 const USAGE = `Usage: npm run admin -- COMMAND
@@ -23,11 +24,16 @@ const USAGE = `Usage: npm run admin -- COMMAND
   staff remove PHONE               end its staff role
   staff list
   unlock PHONE                     clear its sign-in limits
+  delete-account PHONE             for someone who asked and cannot use the app
   check                            recompute every total and status from the rows
   export donations FROM TO FILE    write CSV for two Baghdad dates, both included
   export deliveries FROM TO FILE`;
 
-type Command = (db: Database, words: string[]) => Promise<void>;
+type Command = (
+  db: Database,
+  words: string[],
+  databaseUrl: string,
+) => Promise<void>;
 
 function phoneIn(words: string[]) {
   const phone = parsePhone(words.join(' '));
@@ -78,6 +84,11 @@ const commands: Record<string, Command> = {
     await forgetLimits(db, subjectOf(phone));
     console.log(`${phone} can ask for a code again.`);
   },
+  async 'delete-account'(db, words, databaseUrl) {
+    const phone = phoneIn(words);
+    await deleteAccountOf(db, databaseUrl, phone);
+    console.log(`The account of ${phone} is deleted.`);
+  },
   async check(db) {
     const faults = await checkBooks(db);
     if (faults.length) {
@@ -101,11 +112,9 @@ await runCommand(async () => {
   if (!name) {
     throw new SetupError(USAGE);
   }
-  const { db } = connect(
-    readSettings(databaseSettings, process.env).DATABASE_URL,
-    2,
-  );
+  const { DATABASE_URL } = readSettings(databaseSettings, process.env);
+  const { db } = connect(DATABASE_URL, 2);
   await migrate(db);
-  await commands[name](db, words.slice(name.split(' ').length));
+  await commands[name](db, words.slice(name.split(' ').length), DATABASE_URL);
   await db.destroy();
 });

@@ -8,9 +8,12 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
-import { transact, type Work } from '../db/work';
+import { lock, revise } from '../db/versions';
+import { transact, type Act, type Work } from '../db/work';
+import { Refusal, invalid } from '../http/refusal';
 import { enqueue, type Jobs } from '../jobs/queues';
 import { notifyWhere } from '../notices/notify';
+import { logAction } from '../team/log';
 import { restEndOf } from './rest';
 
 type Request = Row<'blood_requests'>;
@@ -89,3 +92,30 @@ export const alertDonors = (
       .where('id', '=', requestId)
       .execute();
   });
+
+/** Alerts donors in more governorates to a critical request. */
+export async function widen(act: Act, id: string, governorates: string[]) {
+  const request = await lock(act, 'blood_requests', id);
+  if (request.status !== 'open') {
+    throw new Refusal('request_not_open');
+  }
+  if (request.urgency !== 'critical') {
+    throw new Refusal('not_critical');
+  }
+  const wanted = [...new Set([...request.widened_to, ...governorates])];
+  const known = await act.tx
+    .selectFrom('governorates')
+    .select('code')
+    .where('code', 'in', wanted)
+    .execute();
+  if (known.length < wanted.length) {
+    throw invalid('governorates');
+  }
+  await queueAlert(
+    act,
+    await revise(act, 'blood_requests', id, {
+      widened_to: wanted.filter(code => code !== request.governorate_code),
+    }),
+  );
+  await logAction(act, 'widened', 'request', id);
+}

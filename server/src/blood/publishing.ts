@@ -14,12 +14,13 @@ import {
   expectMover,
   expectVersion,
   lock,
+  justMadeIt,
   moverOf,
   newborn,
   revise,
 } from '../db/versions';
 import type { Act } from '../db/work';
-import { Refusal, invalid, required } from '../http/refusal';
+import { Refusal, required } from '../http/refusal';
 import { notify, notifyPoster, notifyWhere } from '../notices/notify';
 import { posterById, publisher } from '../posters/posters';
 import { logAction } from '../team/log';
@@ -183,11 +184,7 @@ export async function changeRequest(
   if (status) {
     expectMover('request', status, mover, act);
   }
-  if (
-    status === 'closed' &&
-    request.status === 'closed' &&
-    request.updated_by === act.actor.id
-  ) {
+  if (status === 'closed' && justMadeIt(act, request, status)) {
     return;
   }
   await expectVersion(
@@ -206,31 +203,4 @@ export async function changeRequest(
       ? openRequest(act, edited)
       : closeRequest(act, edited, mover, reject_reason));
   }
-}
-
-/** Alerts donors in more governorates to a critical request. */
-export async function widen(act: Act, id: string, governorates: string[]) {
-  const request = await lock(act, 'blood_requests', id);
-  if (request.status !== 'open') {
-    throw new Refusal('request_not_open');
-  }
-  if (request.urgency !== 'critical') {
-    throw new Refusal('not_critical');
-  }
-  const wanted = [...new Set([...request.widened_to, ...governorates])];
-  const known = await act.tx
-    .selectFrom('governorates')
-    .select('code')
-    .where('code', 'in', wanted)
-    .execute();
-  if (known.length < wanted.length) {
-    throw invalid('governorates');
-  }
-  await queueAlert(
-    act,
-    await revise(act, 'blood_requests', id, {
-      widened_to: wanted.filter(code => code !== request.governorate_code),
-    }),
-  );
-  await logAction(act, 'widened', 'request', id);
 }

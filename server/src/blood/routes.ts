@@ -4,7 +4,8 @@ import type { Context } from '../context';
 import { newestFirst, page } from '../db/page';
 import { matches } from '../db/search';
 import type { Router } from '../http/router';
-import { changeRequest, postAgain, submitRequest, widen } from './publishing';
+import { widen } from './alerts';
+import { changeRequest, postAgain, submitRequest } from './publishing';
 import {
   isOverdue,
   managedRequests,

@@ -6,6 +6,7 @@ import {
   expectMover,
   expectVersion,
   lock,
+  justMadeIt,
   moverOf,
   newborn,
   revise,
@@ -171,11 +172,7 @@ export async function changeCase(
   if (edits && (status || mover !== 'owner')) {
     throw new Refusal('forbidden');
   }
-  if (
-    status === 'closed' &&
-    item.status === 'closed' &&
-    item.updated_by === act.actor.id
-  ) {
+  if (status === 'closed' && justMadeIt(act, item, status)) {
     return;
   }
   await expectVersion(

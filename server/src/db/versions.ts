@@ -101,6 +101,10 @@ export const changedMeanwhile = async (
     by: await colleagueName(work, row.updated_by),
   });
 
+/** Whether the actor's own last change gave the row this status, as when a reply was lost. */
+export const justMadeIt = ({ actor }: Act, row: Changeable, status: string) =>
+  row.status === status && row.updated_by === actor.id;
+
 /** Refuses a request that was made from an older version. */
 export async function expectVersion(
   work: Work,

@@ -6,6 +6,7 @@ import {
   expectMover,
   expectVersion,
   lock,
+  justMadeIt,
   moverOf,
   revise,
 } from '../db/versions';
@@ -25,8 +26,8 @@ function newDoorCode(previous: string | null): string {
 }
 
 /** Whether the actor has just made this very change, and its reply was lost. */
-function isRepeat({ actor }: Act, gift: Gift, change: DonationChange) {
-  if (gift.status !== change.status || gift.updated_by !== actor.id) {
+function isRepeat(act: Act, gift: Gift, change: DonationChange) {
+  if (!justMadeIt(act, gift, change.status)) {
     return false;
   }
   if (change.status === 'collection_scheduled') {

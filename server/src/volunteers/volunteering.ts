@@ -16,6 +16,7 @@ import {
   expectMover,
   expectVersion,
   lock,
+  justMadeIt,
   moverOf,
   newborn,
   revise,
@@ -139,11 +140,7 @@ export async function changeVolunteer(
     'appointment_at' in change ? new Date(change.appointment_at) : undefined;
   const sameTime =
     !visit || visit.getTime() === volunteer.appointment_at?.getTime();
-  if (
-    volunteer.status === change.status &&
-    sameTime &&
-    volunteer.updated_by === act.actor.id
-  ) {
+  if (justMadeIt(act, volunteer, change.status) && sameTime) {
     return;
   }
   await expectVersion(act, volunteer, change.version);

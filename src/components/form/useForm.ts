@@ -19,7 +19,7 @@ export interface FormStatus {
   failure: unknown;
 }
 
-export interface Form<Typed extends FieldValues> extends FormStatus {
+interface Form<Typed extends FieldValues> extends FormStatus {
   control: Control<Typed, unknown, unknown>;
 }
 

@@ -44,7 +44,7 @@ export function CaseBadges({ item }: Props) {
   );
 }
 
-export function CaseCard({ item }: Props) {
+function CaseCard({ item }: Props) {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const finished =

@@ -1,4 +1,4 @@
-import type { Volunteer } from '@himma/contract';
+import type { RequestSummary, Volunteer } from '@himma/contract';
 import {
   BloodDisc,
   Card,
@@ -12,6 +12,23 @@ import { CalendarClock } from '../../components/icons';
 import { useLocale } from '../../i18n';
 import { colors } from '../../theme';
 
+export function PatientLine({ request }: { request: RequestSummary }) {
+  const { t } = useLocale();
+  return (
+    <Row gap="md">
+      <BloodDisc type={request.blood_type} />
+      <Column gap="none" grow align="flex-start">
+        <Label variant="lead" reads="own">
+          {request.patient_label || t('blood.aPatient')}
+        </Label>
+        <Label color={colors.body} reads="own">
+          {request.hospital}
+        </Label>
+      </Column>
+    </Row>
+  );
+}
+
 export function VolunteeringCard({
   volunteer,
   onPress,
@@ -20,20 +37,9 @@ export function VolunteeringCard({
   onPress?(): void;
 }) {
   const { t, format } = useLocale();
-  const { request } = volunteer;
   return (
     <Card onPress={onPress}>
-      <Row gap="md">
-        <BloodDisc type={request.blood_type} />
-        <Column gap="none" grow align="flex-start">
-          <Label variant="lead" reads="own">
-            {request.patient_label || t('blood.aPatient')}
-          </Label>
-          <Label color={colors.body} reads="own">
-            {request.hospital}
-          </Label>
-        </Column>
-      </Row>
+      <PatientLine request={volunteer.request} />
       {volunteer.status === 'appointment_scheduled' && (
         <Detail icon={CalendarClock}>
           {format.dateTime(volunteer.appointment_at!)}

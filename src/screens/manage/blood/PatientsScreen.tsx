@@ -9,15 +9,7 @@ import {
 } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { usePatients, useVolunteersOf } from '../../../api/volunteers';
-import {
-  BloodDisc,
-  Column,
-  Label,
-  LinkRow,
-  Row,
-  RowGroup,
-  Tappable,
-} from '../../../components';
+import { LinkRow, RowGroup, Tappable } from '../../../components';
 import {
   CalendarClock,
   Phone,
@@ -25,8 +17,9 @@ import {
   Users,
 } from '../../../components/icons';
 import { useLocale } from '../../../i18n';
-import { colors, space } from '../../../theme';
+import { space } from '../../../theme';
 import { RequestBadges, UnitsProgress } from '../../blood/RequestCard';
+import { PatientLine } from '../../donations/VolunteeringCard';
 import { useFollowUpLine } from '../follow-up/FollowUp';
 import { QueueFrame } from '../QueueFrame';
 
@@ -71,17 +64,7 @@ function PatientCard({ patient }: { patient: Patient }) {
         onPress={() => navigate('Request', { id })}
         style={styles.patient}
       >
-        <Row gap="md">
-          <BloodDisc type={patient.blood_type} />
-          <Column gap="none" grow align="flex-start">
-            <Label variant="lead" reads="own">
-              {patient.patient_label || t('blood.aPatient')}
-            </Label>
-            <Label color={colors.body} reads="own">
-              {patient.hospital}
-            </Label>
-          </Column>
-        </Row>
+        <PatientLine request={patient} />
         <RequestBadges request={patient} />
         <UnitsProgress request={patient} />
       </Tappable>
