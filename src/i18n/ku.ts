@@ -59,7 +59,7 @@ export const ku: Translation = {
     hours_other: '{{count, figure}} کاتژمێر',
   },
   status: {
-    pending_review: 'لە پێداچوونەوەدایە',
+    pending_review: 'چاوەڕێی بڕیار',
     open: 'کراوە',
     funded: 'پارەکەی تەواو بوو',
     fulfilled: 'دابین کرا',

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { BadgeCheck } from '../../components/icons';
 import { useLocale } from '../../i18n';
-import { colors } from '../../theme';
+import { colors, useCramped } from '../../theme';
 
 export function PosterName({ poster }: { poster: PosterBadge }) {
   const { t } = useLocale();
@@ -40,6 +40,7 @@ export function PosterRow({
 }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const cramped = useCramped();
   return (
     <Card
       onPress={
@@ -47,7 +48,7 @@ export function PosterRow({
       }
     >
       <Row gap="md">
-        <Avatar name={poster.name ?? ''} size={48} />
+        {!cramped && <Avatar name={poster.name ?? ''} size={48} />}
         <Column gap="none" grow align="flex-start">
           <PosterName poster={poster} />
           <Label variant="caption" muted>

@@ -36,7 +36,7 @@ export function VolunteeringCard({
   volunteer: Volunteer;
   onPress?(): void;
 }) {
-  const { t, format } = useLocale();
+  const { format } = useLocale();
   return (
     <Card onPress={onPress}>
       <PatientLine request={volunteer.request} />
