@@ -671,7 +671,7 @@ export const en = {
     unexpected: 'That did not work. Please try again.',
     photos_unfinished:
       'A photo is not uploaded yet. Wait for it, try it again or remove it.',
-    invalid_input: 'Some details need another look.',
+    invalid_input: 'Check the marked fields.',
     not_a_picture:
       'This file is not a picture that we can read. Use a JPEG or PNG.',
     signed_out: 'Please sign in again.',

@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, active && styles.activePill]}>
               <Glyph icon={icons[name]} color={color} size={22} />
             </View>
-            <Label variant="tag" color={color} maxFontSizeMultiplier={1.1}>
+            <Label variant="tag" color={color} maxFontSizeMultiplier={1}>
               {t(`tabs.${name}`)}
             </Label>
           </Tappable>

@@ -3,8 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { baghdadClock, baghdadDay, type Day, type Moment } from '../rules/time';
 import { locales, type Language } from './languages';
 
-/** Keeps a phone, code or blood type left to right inside any sentence. */
-export const leftToRight = (text: string) => `\u2066${text}\u2069`;
+/** Keeps a phone, code or blood type in one piece, left to right, inside any sentence. */
+export const leftToRight = (text: string) =>
+  `\u2066${text.replaceAll(' ', '\u00a0')}\u2069`;
 
 /** Keeps a user's words in their own direction inside any sentence. */
 export const ownDirection = (text: string) => `\u2068${text}\u2069`;
