@@ -89,7 +89,7 @@ export function PhotosField({
           >
             <Row gap="md">
               <Image
-                alt=""
+                aria-hidden
                 source={{ uri: upload.uri }}
                 style={styles.thumbnail}
               />

@@ -57,7 +57,7 @@ function CaseCard({ item }: Props) {
       {!!item.cover_url && (
         <Image
           key={item.id}
-          alt=""
+          aria-hidden
           source={{ uri: apiUrl(item.cover_url) }}
           style={styles.cover}
         />

@@ -30,19 +30,19 @@ export function Gallery({ urls }: { urls: string[] }) {
         style={styles.stage}
       >
         <Image
-          alt=""
+          aria-hidden
           source={small}
           blurRadius={16}
           style={StyleSheet.absoluteFill}
         />
         <Image
-          alt=""
+          aria-hidden
           source={small}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
         />
         <Image
-          alt=""
+          aria-hidden
           source={{ uri: apiUrl(urls[chosen]) }}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
@@ -60,7 +60,7 @@ export function Gallery({ urls }: { urls: string[] }) {
               style={[styles.frame, at === chosen && styles.chosen]}
             >
               <Image
-                alt=""
+                aria-hidden
                 source={{ uri: apiUrl(atListSize(url)) }}
                 style={styles.thumbnail}
               />
