@@ -1,4 +1,5 @@
 import { ACTIVE_VOLUNTEER, OPEN_PICK_UP } from '@himma/contract';
+import type { OperandExpression } from 'kysely';
 import type { Act } from '../db/work';
 import { moveDonation } from '../donations/moves';
 import { forgetLimits } from '../http/limits';
@@ -7,6 +8,13 @@ import { cashHeldBy } from '../ledger/books';
 import { retirePoster } from '../posters/retire';
 import { releaseAssignments } from '../team/follow-up';
 import { lockVolunteer, moveVolunteer } from '../volunteers/moves';
+
+const clearCallNotes = ({ tx }: Act, aboutIds: OperandExpression<string>) =>
+  tx
+    .updateTable('calls')
+    .set({ note: null })
+    .where('about_id', 'in', aboutIds)
+    .execute();
 
 async function unlinkDonations(act: Act) {
   const { tx, actor } = act;
@@ -18,11 +26,7 @@ async function unlinkDonations(act: Act) {
     }
   }
   const ids = theirs.select('id');
-  await tx
-    .updateTable('calls')
-    .set({ note: null })
-    .where('about_id', 'in', ids)
-    .execute();
+  await clearCallNotes(act, ids);
   await tx
     .updateTable('corrections')
     .set({ reason: null })
@@ -66,11 +70,7 @@ async function unlinkVolunteering(act: Act) {
       await moveVolunteer(act, volunteer, 'cancelled', 'owner');
     }
   }
-  await tx
-    .updateTable('calls')
-    .set({ note: null })
-    .where('about_id', 'in', ids)
-    .execute();
+  await clearCallNotes(act, ids);
   await tx
     .updateTable('volunteer_events')
     .set({ by_user_id: null })
